@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { productTileSchema } from './catalog.ts';
-import { dateSchema, idParams, idSchema, instantSchema, listOf } from './common.ts';
+import { dateSchema, idSchema, instantSchema, listOf } from './common.ts';
 import { defineRoute } from './route.ts';
 
 export const channelSchema = z.object({ id: idSchema, name: z.string(), streamUrl: z.string() });
@@ -20,8 +20,7 @@ export const onAirSchema = z.object({
   channelId: idSchema,
   channelName: z.string(),
   show: showSchema.nullable(),
-  /** `stock` is what can be ordered, over all variants. */
-  product: productTileSchema.extend({ stock: z.int() }).nullable(),
+  product: productTileSchema.nullable(),
 });
 export type OnAir = z.output<typeof onAirSchema>;
 
@@ -57,32 +56,4 @@ export const getAired = defineRoute({
       products: z.array(productTileSchema.extend({ airedAt: instantSchema })),
     }),
   ),
-});
-
-const appearanceSchema = z.object({
-  channelId: idSchema,
-  channelName: z.string(),
-  showTitle: z.string().nullable(),
-  at: instantSchema,
-});
-
-export const getAppearances = defineRoute({
-  method: 'GET',
-  path: '/products/:id/appearances',
-  summary: 'When a product was last on TV, and when it is planned next',
-  access: 'public',
-  params: idParams,
-  response: z.object({
-    onAirNow: z.boolean(),
-    last: appearanceSchema.nullable(),
-    next: appearanceSchema.nullable(),
-  }),
-});
-
-export const watchLive = defineRoute({
-  method: 'GET',
-  path: '/live',
-  summary: 'Server-sent events: `on-air` for each channel on connecting, and on each change',
-  access: 'public',
-  response: 'stream',
 });

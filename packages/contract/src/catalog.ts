@@ -3,7 +3,6 @@ import { centsSchema, idParams, idSchema, instantSchema, listOf } from './common
 import { defineRoute } from './route.ts';
 
 export const PAGE_SIZE = 24;
-export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 200;
 export const PRODUCT_SORTS = ['relevance', 'price_asc', 'price_desc', 'newest'] as const;
 
@@ -79,7 +78,7 @@ export const productQuerySchema = z.object({
   category: idSchema.optional(),
   q: z.string().max(MAX_QUERY_LENGTH).optional(),
   sort: z.enum(PRODUCT_SORTS).default('relevance'),
-  page: z.coerce.number().int().min(1).default(1),
+  page: z.coerce.number().int().min(1).max(10_000).default(1),
   minPriceCents: priceBound,
   maxPriceCents: priceBound,
   inStock: z.stringbool().optional(),

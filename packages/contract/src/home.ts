@@ -8,7 +8,7 @@ export const homeSchema = z.object({
   dailyOffer: z.object({ product: productTileSchema, endsAt: instantSchema }).nullable(),
   topics: z.array(topicSchema),
   onAir: z.array(onAirSchema),
-  /** When the next offer or topic begins or ends. */
+  /** When the next offer, topic, show or planned airing begins or ends. */
   changesAt: instantSchema.nullable(),
 });
 export type Home = z.output<typeof homeSchema>;

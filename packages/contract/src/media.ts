@@ -1,7 +1,11 @@
-export const IMAGE_WIDTHS = [160, 320, 480, 800, 1200, 1600] as const;
+const LARGEST_WIDTH = 1600;
+const IMAGE_WIDTHS = [160, 320, 480, 800, 1200, LARGEST_WIDTH];
 
-/** The address of a stored image at the smallest served width that covers `pixels`. */
+/** The smallest served width that covers `pixels`. */
+export function servedWidth(pixels: number): number {
+  return IMAGE_WIDTHS.find((width) => width >= pixels) ?? LARGEST_WIDTH;
+}
+
 export function imageUrl(baseUrl: string, imagePath: string, pixels: number): string {
-  const width = IMAGE_WIDTHS.find((served) => served >= pixels) ?? IMAGE_WIDTHS.at(-1);
-  return `${baseUrl}/media/${imagePath}?width=${width}`;
+  return `${baseUrl}/media/${imagePath}?width=${servedWidth(pixels)}`;
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, languageSchema, listOf } from './common.ts';
+import { languageSchema } from './common.ts';
 import { defineRoute } from './route.ts';
 
 export const paymentMethodSchema = z.enum(['card', 'invoice']);
@@ -21,8 +21,6 @@ export const shopSchema = z.object({
   }),
   /** How ratings are gathered (§ 5b UWG). */
   ratingsNote: z.string().nullable(),
-  /** The official notice on the legal guarantee, shown before ordering. */
-  guaranteeImagePath: z.string().nullable(),
   termsVersion: z.string().nullable(),
 });
 export type Shop = z.output<typeof shopSchema>;
@@ -39,8 +37,6 @@ export const legalPageSchema = legalPageParams.extend({
 });
 export type LegalPage = z.output<typeof legalPageSchema>;
 
-export const faqEntrySchema = z.object({ id: idSchema, question: z.string(), answer: z.string() });
-
 /** German stands in for a text that has no translation. */
 const languageQuery = z.object({ language: languageSchema.default('de') });
 
@@ -49,7 +45,6 @@ export const getShop = defineRoute({
   path: '/shop',
   summary: 'Payment methods, loyalty programme and contact details',
   access: 'public',
-  query: languageQuery,
   response: shopSchema,
 });
 
@@ -61,13 +56,4 @@ export const getLegalPage = defineRoute({
   params: legalPageParams,
   query: languageQuery,
   response: legalPageSchema,
-});
-
-export const listFaq = defineRoute({
-  method: 'GET',
-  path: '/faq',
-  summary: 'Common questions',
-  access: 'public',
-  query: languageQuery,
-  response: listOf(faqEntrySchema),
 });

@@ -23,3 +23,10 @@ export const systemClock: Clock = {
 export function later(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
 }
+
+export function earliest(...instants: (Date | null | undefined)[]): Date | null {
+  return instants.reduce<Date | null>(
+    (first, instant) => (instant && (!first || instant < first) ? instant : first),
+    null,
+  );
+}

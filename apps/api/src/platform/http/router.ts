@@ -77,7 +77,8 @@ function schemaOf(route: Route): FastifySchema {
 }
 
 function inputOf<R extends Route>(request: FastifyRequest, reply: FastifyReply): Input<R> {
-  const { params, query, body, caller } = request;
+  const { params, query, caller } = request;
+  const body = request.routeOptions.config.takesFile ? request.raw : request.body;
   const idempotencyKey = request.headers['idempotency-key'];
   return { params, query, body, ...caller, idempotencyKey, request, reply } as Input<R>;
 }
