@@ -1,0 +1,28 @@
+import { defineTexts } from '../../platform/language.ts';
+
+export const useAccountTexts = defineTexts({
+  signIn: ['Anmelden', 'Sign in'],
+  register: ['Konto anlegen', 'Create account'],
+  isNew: ['Ich bin neu hier', 'I am new here'],
+  hasAccount: ['Ich habe schon ein Konto', 'I already have an account'],
+  email: ['E-Mail-Adresse', 'E-mail address'],
+  password: ['Passwort', 'Password'],
+  newPassword: ['Passwort (mindestens 8 Zeichen)', 'Password (at least 8 characters)'],
+  wrong: ['E-Mail-Adresse oder Passwort stimmt nicht.', 'The e-mail address or the password is wrong.'],
+  unavailable: ['Anmeldung nicht verfügbar', 'Sign-in unavailable'],
+  checkFields: ['Bitte prüfen Sie die markierten Angaben.', 'Please check the marked fields.'],
+  salutation: ['Anrede', 'Salutation'],
+  ms: ['Frau', 'Ms'],
+  mr: ['Herr', 'Mr'],
+  diverse: ['Divers', 'Diverse'],
+  firstName: ['Vorname', 'First name'],
+  lastName: ['Nachname', 'Last name'],
+  birthDate: ['Geburtsdatum (TT.MM.JJJJ)', 'Date of birth (DD.MM.YYYY)'],
+  billingAddress: ['Rechnungsadresse', 'Billing address'],
+  recipient: ['Empfänger', 'Recipient'],
+  street: ['Straße', 'Street'],
+  houseNo: ['Hausnummer', 'House number'],
+  postcode: ['Postleitzahl', 'Postcode'],
+  city: ['Ort', 'City'],
+  saveAddress: ['Adresse speichern', 'Save address'],
+});
