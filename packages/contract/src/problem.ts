@@ -3,12 +3,10 @@ import { z } from 'zod';
 /** Every error code of the API, with its HTTP status. Codes are stable. */
 export const PROBLEM_STATUSES = {
   malformed_request: 400,
-  reset_link_invalid: 400,
   sign_in_required: 401,
   invalid_credentials: 401,
   token_expired: 401,
   forbidden: 403,
-  wrong_password: 403,
   not_found: 404,
   conflict: 409,
   edited_meanwhile: 409,
@@ -18,7 +16,6 @@ export const PROBLEM_STATUSES = {
   terms_changed: 409,
   offer_overlaps: 409,
   status_step_forbidden: 409,
-  show_started: 409,
   limit_reached: 409,
   too_large: 413,
   unsupported_media_type: 415,

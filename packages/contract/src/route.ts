@@ -22,9 +22,9 @@ export interface Route {
   body?: z.ZodType | 'bytes';
   /** The call needs an Idempotency-Key header. */
   idempotent?: true;
-  /** `stream` is anything but JSON; the handler writes it. A route with no response answers 204. */
-  response?: z.ZodType | 'stream';
-  status?: 201 | 202;
+  /** A route with no response answers 204. */
+  response?: z.ZodType;
+  status?: 201;
 }
 
 export function defineRoute<const R extends Route>(route: R): R {

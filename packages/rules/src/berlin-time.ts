@@ -33,17 +33,6 @@ export function berlinTime(instant: Date): string {
   return wallClock(instant).slice(11, 16);
 }
 
-/**
- * The instants at which Berlin's clocks show this time (HH:MM or HH:MM:SS), earliest first: none in the hour
- * that spring skips, two in the hour that autumn repeats.
- */
-export function berlinInstants(date: CalendarDate, time: string): Date[] {
-  const asUtc = Date.parse(`${date}T${time}Z`);
-  return [2 * HOUR, HOUR]
-    .filter((offset) => !Number.isNaN(asUtc) && berlinOffset(asUtc - offset) === offset)
-    .map((offset) => new Date(asUtc - offset));
-}
-
 export function berlinDayStart(date: CalendarDate): Date {
   const asUtc = Date.parse(date);
   return new Date(asUtc - berlinOffset(asUtc - HOUR));

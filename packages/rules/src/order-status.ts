@@ -25,7 +25,3 @@ const STATUS_FLOW: Record<OrderStatus, Partial<Record<OrderStatus, readonly Orde
 export function canMoveOrder(from: OrderStatus, to: OrderStatus, actor: OrderActor): boolean {
   return STATUS_FLOW[from][to]?.includes(actor) ?? false;
 }
-
-export function isOrderOpen(status: OrderStatus): boolean {
-  return Object.keys(STATUS_FLOW[status]).length > 0;
-}

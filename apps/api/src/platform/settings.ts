@@ -23,7 +23,6 @@ const variablesSchema = z.object({
   SHOP_PUBLIC_URL: webAddress.optional(),
   SHOP_PAYMENTS: z.enum(['test', 'off'], 'must be "test" or "off"').default('off'),
   SHOP_STAFF_TOKEN: z.string().min(32, 'must have 32 characters or more').optional(),
-  SHOP_IMAGE_HOSTS: commaList,
   SHOP_RATE_LIMITS: z.enum(['on', 'off'], 'must be "on" or "off"').default('on'),
   SHOP_TRUSTED_PROXIES: commaList.pipe(
     z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges')),
@@ -31,8 +30,6 @@ const variablesSchema = z.object({
   SHOP_LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
-  SHOP_SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
-  SHOP_MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   SHOP_PAYBACK_URL: webAddress.optional(),
   SHOP_PAYBACK_PARTNER: z.string().max(10, 'must have 10 characters or fewer').optional(),
   SHOP_PAYBACK_PRINCIPAL: z.string().optional(),
@@ -56,15 +53,13 @@ export interface Settings {
   host: string;
   dataDir: string;
   mongodbUrl: string | undefined;
-  /** Where customers reach the shop, without a closing slash. Links in mail start with it. */
+  /** Where customers reach the shop, without a closing slash. */
   publicUrl: string;
   testPayments: boolean;
   staffToken: string | undefined;
-  imageHosts: string[];
   rateLimits: boolean;
   trustedProxies: string[];
   logLevel: Variables['SHOP_LOG_LEVEL'];
-  mail: { smtpUrl: string; from: string } | undefined;
   payback: PaybackSettings | undefined;
 }
 
@@ -76,11 +71,6 @@ function neededWith<Name extends keyof Variables>(
   const value = variables[name];
   if (value === undefined) throw new SetupError(`${name} must be set too, because ${cause} is.`);
   return value;
-}
-
-function mailSettings(variables: Variables): Settings['mail'] {
-  if (!variables.SHOP_SMTP_URL) return undefined;
-  return { smtpUrl: variables.SHOP_SMTP_URL, from: neededWith(variables, 'SHOP_SMTP_URL', 'SHOP_MAIL_FROM') };
 }
 
 function paybackSettings(variables: Variables): Settings['payback'] {
@@ -118,11 +108,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     publicUrl: variables.SHOP_PUBLIC_URL?.replace(/\/+$/, '') ?? localUrl(variables.HOST, variables.PORT),
     testPayments: variables.SHOP_PAYMENTS === 'test',
     staffToken: variables.SHOP_STAFF_TOKEN,
-    imageHosts: variables.SHOP_IMAGE_HOSTS,
     rateLimits: variables.SHOP_RATE_LIMITS === 'on',
     trustedProxies: variables.SHOP_TRUSTED_PROXIES,
     logLevel: variables.SHOP_LOG_LEVEL,
-    mail: mailSettings(variables),
     payback: paybackSettings(variables),
   };
 }

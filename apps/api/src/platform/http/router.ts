@@ -115,14 +115,7 @@ export function createRouter(
     app,
     handle(route, handler, options) {
       const status = route.status ?? (route.response ? 200 : 204);
-      add(
-        route,
-        async (request, reply) => {
-          const answer = await handler(inputOf(request, reply.code(status)));
-          return route.response === 'stream' ? reply : answer;
-        },
-        options,
-      );
+      add(route, (request, reply) => handler(inputOf(request, reply.code(status))), options);
     },
     handleCached(route, topicsOf, load) {
       add(route, (request, reply) => {

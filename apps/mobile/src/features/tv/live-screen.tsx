@@ -16,7 +16,7 @@ import { RADIUS, useColours } from '../../ui/theme.ts';
 import { ProductRow } from '../catalog/product-tiles.tsx';
 import { useHome } from '../home/home-query.ts';
 
-const LivePlayer = lazy(() => import('../../platform/live-player.tsx'));
+const LivePlayer = lazy(() => import('../../platform/live-player'));
 const CUE_POLL_MS = 5 * SECOND;
 
 const useTexts = defineTexts({
