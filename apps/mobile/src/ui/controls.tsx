@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Square from 'lucide-react-native/icons/square';
@@ -104,7 +104,7 @@ export function Choice({
   onPress,
 }: Labelled & { role: 'radio' | 'checkbox'; chosen: boolean }): ReactElement {
   const { accent, accentSoft } = useColours();
-  const [Off, On] = role === 'radio' ? [Circle, CircleDot] : [Square, SquareCheck];
+  const [Off, On] = role === 'radio' ? [Circle, CircleCheck] : [Square, SquareCheck];
   return (
     <Tap role={role} aria-checked={chosen} onPress={onPress}>
       <Card

@@ -13,6 +13,8 @@ import { Text } from './text.tsx';
 import { useFieldErrors } from './texts.ts';
 import { RADIUS, SPACE, TOUCH, TYPE, useColours } from './theme.ts';
 
+export const EMAIL_INPUT = { autoComplete: 'email', inputMode: 'email', autoCapitalize: 'none' } as const;
+
 export function FieldError({ code }: { code: string | undefined }): ReactElement | null {
   const errors = useFieldErrors();
   return code ? <Notice>{errors[code as keyof typeof errors] ?? errors.required}</Notice> : null;

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import { callAsGuest } from '../../platform/api.ts';
 import { useLanguage } from '../../platform/language.ts';
 import { Button, Chip, Chips } from '../../ui/controls.tsx';
-import { FieldError, FormField, showFieldProblems } from '../../ui/field.tsx';
+import { EMAIL_INPUT, FieldError, FormField, showFieldProblems } from '../../ui/field.tsx';
 import { Screen } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Heading } from '../../ui/text.tsx';
@@ -66,14 +66,7 @@ export function RegisterForm({ onHasAccount }: { onHasAccount: () => void }): Re
         label={t.birthDate}
         keyboardType="numbers-and-punctuation"
       />
-      <FormField
-        control={control}
-        name="email"
-        label={t.email}
-        autoComplete="email"
-        inputMode="email"
-        autoCapitalize="none"
-      />
+      <FormField control={control} name="email" label={t.email} {...EMAIL_INPUT} />
       <FormField
         control={control}
         name="password"

@@ -8,7 +8,7 @@ import type { z } from 'zod';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { callAsGuest } from '../../platform/api.ts';
 import { Button } from '../../ui/controls.tsx';
-import { FormField } from '../../ui/field.tsx';
+import { EMAIL_INPUT, FormField } from '../../ui/field.tsx';
 import { Screen } from '../../ui/layout.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { Heading } from '../../ui/text.tsx';
@@ -29,14 +29,7 @@ export function SignIn(): ReactElement {
   return (
     <Screen>
       <Heading>{t.signIn}</Heading>
-      <FormField
-        control={control}
-        name="email"
-        label={t.email}
-        autoComplete="email"
-        inputMode="email"
-        autoCapitalize="none"
-      />
+      <FormField control={control} name="email" label={t.email} {...EMAIL_INPUT} />
       <FormField
         control={control}
         name="password"

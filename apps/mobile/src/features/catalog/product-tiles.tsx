@@ -23,16 +23,18 @@ function Caption({ product }: { product: ProductTile }): ReactElement {
   );
 }
 
-export function ProductRow({ product, caption }: { product: ProductTile; caption: string }): ReactElement {
+export function ProductRow({ product, caption }: { product: ProductTile; caption?: string }): ReactElement {
   const go = useGo();
   return (
     <LinkCard
       leading={<Picture path={product.imagePath} size={96} />}
       onPress={() => go.navigate('Product', { id: product.id })}
     >
-      <Text kind="note" colour="muted">
-        {caption}
-      </Text>
+      {caption && (
+        <Text kind="note" colour="muted">
+          {caption}
+        </Text>
+      )}
       <Caption product={product} />
     </LinkCard>
   );

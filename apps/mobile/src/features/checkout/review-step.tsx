@@ -53,6 +53,7 @@ export function ReviewStep({
   });
   const code = order.error instanceof ApiError ? order.error.code : undefined;
 
+  // It ends the page instead of floating: § 312j BGB wants goods, costs and delivery directly above the button.
   const action =
     cart.lines.length === 0 || cart.lines.some((line) => line.problem) ? (
       <>
@@ -79,7 +80,7 @@ export function ReviewStep({
       </>
     );
   return (
-    <Step draft={draft} action={action}>
+    <Step draft={draft}>
       {cart.lines.map((line) => (
         <LineCard key={lineKey(line)} line={line}>
           <Text kind="note" colour="muted">
@@ -94,6 +95,7 @@ export function ReviewStep({
         {address && <Text>{addressText(address)}</Text>}
         <Text>{`${t.payment}: ${names[paymentMethod]}`}</Text>
       </Card>
+      {action}
       {shop.termsVersion && <Button quiet label={t.readTerms} onPress={() => go.navigate('Terms')} />}
       <Button quiet label={t.back} onPress={() => change({ step: 'payment' })} />
     </Step>

@@ -40,7 +40,7 @@ export function Step({
   children,
 }: {
   draft: Draft;
-  action: ReactNode;
+  action?: ReactNode;
   children: ReactNode;
 }): ReactElement {
   const t = useCheckoutTexts();

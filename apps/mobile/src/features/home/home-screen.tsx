@@ -1,8 +1,10 @@
+import { listProducts } from '@shop/contract/catalog';
 import { HOUR, SECOND } from '@shop/rules/berlin-time';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useGo } from '../../navigation/routes.ts';
-import { serverNow } from '../../platform/api.ts';
+import { callAsGuest, serverNow } from '../../platform/api.ts';
 import { defineTexts } from '../../platform/language.ts';
 import { Button, LinkCard, Tap } from '../../ui/controls.tsx';
 import { Card, Row, Screen } from '../../ui/layout.tsx';
@@ -13,6 +15,8 @@ import { Heading, Text } from '../../ui/text.tsx';
 import { ProductRow } from '../catalog/product-tiles.tsx';
 import { useHome } from './home-query.ts';
 
+const NEWEST_SHOWN = 6;
+
 const useTexts = defineTexts({
   offer: ['Angebot des Tages', 'Offer of the day'],
   left: ['noch', 'ends in'],
@@ -20,6 +24,7 @@ const useTexts = defineTexts({
   open: ['Angebot ansehen', 'See the offer'],
   onAir: ['Jetzt im TV', 'On air now'],
   topics: ['Für Sie ausgesucht', 'Picked for you'],
+  newest: ['Neu im Sortiment', 'New in the range'],
   browse: ['Alle Artikel ansehen', 'See all products'],
 });
 
@@ -36,6 +41,24 @@ function Countdown({ endsAt }: { endsAt: string }): ReactElement {
     <Text role="timer" colour="muted" style={{ fontVariant: ['tabular-nums'] }}>
       {leftMs > 0 ? `${t.left} ${clock}` : t.over}
     </Text>
+  );
+}
+
+/** For a shop whose editors have not featured anything yet. */
+function Newest(): ReactElement | null {
+  const t = useTexts();
+  const { data } = useQuery({
+    queryKey: ['newest'],
+    queryFn: () => callAsGuest(listProducts, { query: { sort: 'newest', inStock: true } }),
+  });
+  if (!data?.items.length) return null;
+  return (
+    <>
+      <Heading>{t.newest}</Heading>
+      {data.items.slice(0, NEWEST_SHOWN).map((product) => (
+        <ProductRow key={product.id} product={product} />
+      ))}
+    </>
   );
 }
 
@@ -68,7 +91,7 @@ export function HomeScreen(): ReactElement {
           <Button label={t.open} onPress={openOffer} />
         </Card>
       )}
-      {topics.length > 0 && <Heading>{t.topics}</Heading>}
+      {topics.length > 0 ? <Heading>{t.topics}</Heading> : <Newest />}
       {topics.map(({ id, title, imagePath }) => (
         <LinkCard
           key={id}
@@ -80,9 +103,7 @@ export function HomeScreen(): ReactElement {
       ))}
       {onAir.length > 0 && <Heading>{t.onAir}</Heading>}
       {onAir.map(({ product, channelName }) => (
-        <View key={channelName}>
-          <ProductRow product={product} caption={channelName} />
-        </View>
+        <ProductRow key={channelName} product={product} caption={channelName} />
       ))}
       <Button quiet label={t.browse} onPress={() => go.navigate('Category', {})} />
     </Screen>
